@@ -1,0 +1,15 @@
+/** Formats as '1 charge' or '2 charges'. */
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+  `${count} ${count === 1 ? singular : plural}`;
+
+/** Joins the non-empty `parts` with a middle dot. */
+export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+export const formatProgress = ({ doneCount, totalCount }) => `done ${doneCount} of ${totalCount}`;
+
+const BYTES_PER_KILOBYTE = 1024;
+
+export const formatFileSize = (sizeBytes) => {
+  const kilobytes = Math.max(1, Math.round(sizeBytes / BYTES_PER_KILOBYTE));
+  return kilobytes < 1000 ? `${kilobytes} KB` : `${(kilobytes / BYTES_PER_KILOBYTE).toFixed(1)} MB`;
+};
