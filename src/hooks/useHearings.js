@@ -1,0 +1,46 @@
+import { useAdapters, useServices } from '../contexts/DependenciesContext';
+import { useDialogs } from '../contexts/DialogContext';
+import { hasStarted } from '../domain/hearings';
+import { formatDateWithYear, formatTime } from '../utils/dateFormat';
+import { useRefetchAfter, useStoredQuery } from './useStoredData';
+
+/** Loaded once for each form that opens. */
+export const useCourthouses = () => {
+  const { hearingRepository } = useServices();
+  return useStoredQuery({
+    queryKey: ['courthouses'],
+    tables: [],
+    queryFn: () => hearingRepository.listCourthouses(),
+  });
+};
+
+export const useHearingMutations = () => {
+  const { hearingService } = useServices();
+  const refetchAfter = useRefetchAfter();
+  const tables = ['matters', 'hearings'];
+
+  return {
+    saveHearing: (hearing) => refetchAfter(hearingService.saveHearing(hearing), tables),
+    deleteHearing: (hearingId) => refetchAfter(hearingService.deleteHearing(hearingId), tables),
+    recordOutcome: (input) =>
+      refetchAfter(hearingService.recordOutcome(input), [...tables, 'prepItems']),
+  };
+};
+
+/** Returns a function that resolves to whether `hearing` may be saved over `storedHearing`. */
+export const useConfirmPastHearing = () => {
+  const { clock } = useAdapters();
+  const { requestConfirmation } = useDialogs();
+
+  return async (hearing, storedHearing = null) => {
+    const now = clock.getNow();
+    if (!hasStarted(hearing, now) || (storedHearing && hasStarted(storedHearing, now))) return true;
+    const { localDateTime } = hearing;
+    return requestConfirmation({
+      title: 'Record a past hearing?',
+      message: `${formatDateWithYear(localDateTime)} at ${formatTime(localDateTime)} has already passed, so there will be no reminders.`,
+      confirmLabel: 'Record it',
+      cancelLabel: 'Change the date',
+    });
+  };
+};

@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+
+const useObservableValue = (observable) =>
+  useSyncExternalStore(observable.addListener, observable.getValue);
+
+export default useObservableValue;
