@@ -1,0 +1,17 @@
+class FakeKeyValueStore {
+  items = new Map();
+
+  async getItem(key) {
+    return this.items.get(key) ?? null;
+  }
+
+  async setItem(key, value) {
+    this.items.set(key, value);
+  }
+
+  async removeItem(key) {
+    this.items.delete(key);
+  }
+}
+
+export default FakeKeyValueStore;
