@@ -10,9 +10,13 @@ class DocumentRepository {
     );
   }
 
-  async listLocalUris() {
-    const documents = await this.database.selectAll('SELECT localUri FROM documents');
-    return documents.map((document) => document.localUri);
+  /** Returns those of `fileNames` that are not the localUri of any document. */
+  async listUnreferencedFiles(fileNames) {
+    const rows = await this.database.selectAll(
+      'SELECT value FROM json_each(?) EXCEPT SELECT localUri FROM documents',
+      [JSON.stringify(fileNames)],
+    );
+    return rows.map((row) => row.value);
   }
 
   getDocument(documentId) {

@@ -1,4 +1,9 @@
+import { DAY_MS } from '../constants/time';
+
 const MAX_COURTHOUSE_COUNT = 50;
+
+/** Covers every hearing whose court day can be today, until the overview is next loaded. */
+const CURRENT_WINDOW_MS = 3 * DAY_MS;
 
 /**
  * Inserts or updates `hearing` in `transaction`. A new future date also unarchives its matter,
@@ -24,18 +29,37 @@ class HearingRepository {
     );
   }
 
-  /** Lists, for every matter, its hearings after `cutoffAt` and the latest one before them. */
-  listCurrentHearings(cutoffAt) {
+  /**
+   * Lists the hearings that decide each matter's card and prompts: those around `now`, the first
+   * after them, and the last before them unless it has an outcome and a successor.
+   */
+  listCurrentHearings(now) {
     return this.database.selectAll(
-      `SELECT id, matterId, localDateTime, timeZone, startsAt, courthouse, courtroom, outcome, outcomeType
+      `SELECT id, matterId, localDateTime, timeZone, startsAt, courthouse, courtroom, outcome,
+              outcomeType
        FROM hearings
-       WHERE startsAt > ?1 OR startsAt = (
-         SELECT MAX(startsAt) FROM hearings AS earlier
-         WHERE earlier.matterId = hearings.matterId AND earlier.startsAt <= ?1
-       )
+       WHERE rowid IN (
+         SELECT rowid FROM hearings WHERE startsAt BETWEEN ?1 AND ?2
+         UNION ALL SELECT firstRowId FROM (
+           SELECT rowid AS firstRowId, MIN(startsAt) FROM hearings
+           WHERE startsAt > ?2 GROUP BY matterId)
+         UNION ALL SELECT lastRowId FROM (
+           SELECT rowid AS lastRowId, matterId, outcomeType, MAX(startsAt) FROM hearings
+           WHERE startsAt < ?1 GROUP BY matterId)
+         WHERE outcomeType IS NULL
+            OR matterId NOT IN (SELECT matterId FROM hearings WHERE startsAt >= ?1))
        ORDER BY startsAt, rowid`,
-      [cutoffAt],
+      [now - CURRENT_WINDOW_MS, now + CURRENT_WINDOW_MS],
     );
+  }
+
+  /** Tests whether a hearing other than `excludedId` starts within `windowMs` of `startsAt`. */
+  async hasHearingNear({ startsAt, windowMs, excludedId = null }) {
+    const hearing = await this.database.selectFirst(
+      'SELECT id FROM hearings WHERE startsAt BETWEEN ? AND ? AND id IS NOT ? LIMIT 1',
+      [startsAt - windowMs, startsAt + windowMs, excludedId],
+    );
+    return hearing !== null;
   }
 
   /** Lists each courthouse once, with the details of its latest entry, latest first. */

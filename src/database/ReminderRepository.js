@@ -1,3 +1,6 @@
+import { MAX_PENDING_REMINDERS } from '../constants/limits';
+import { DAY_MS } from '../constants/time';
+import { MAX_OFFSET_MS } from '../domain/reminders';
 import { ACTIVE_MATTER_JOIN, MATTER_COLUMNS, SELECT_BAIL_SCHEDULES } from './activeMatterSql';
 
 class ReminderRepository {
@@ -5,28 +8,48 @@ class ReminderRepository {
     this.database = database;
   }
 
-  /** Lists the records of active matters that can cause a reminder after `cutoffAt`. */
-  async listReminderSources(cutoffAt) {
+  /**
+   * Resolves to the latest startsAt that can still get a slot. Each hearing beyond MAX_OFFSET_MS has
+   * all of its reminders ahead, so MAX_PENDING_REMINDERS + 1 of them overfill the slots before the
+   * last one starts.
+   */
+  async findPlanningHorizon(now) {
+    const hearing = await this.database.selectFirst(
+      `SELECT startsAt FROM hearings ${ACTIVE_MATTER_JOIN}
+       WHERE startsAt > ? ORDER BY startsAt LIMIT 1 OFFSET ?`,
+      [now + MAX_OFFSET_MS, MAX_PENDING_REMINDERS],
+    );
+    return hearing ? hearing.startsAt + MAX_OFFSET_MS : Number.MAX_SAFE_INTEGER;
+  }
+
+  /** Lists the records of active matters that can have a pending or just delivered reminder. */
+  async listReminderSources(now) {
+    const cutoffAt = now - DAY_MS;
+    // With all four offsets off, a departure reminder gets a slot at any distance.
     const hearings = await this.database.selectAll(
       `SELECT hearings.id, localDateTime, timeZone, startsAt, courthouse, departureOffsetMinutes,
               outcomeType, ${MATTER_COLUMNS}
        FROM hearings ${ACTIVE_MATTER_JOIN}
-       WHERE startsAt > ?
+       WHERE startsAt > ? AND (startsAt <= ? OR departureOffsetMinutes IS NOT NULL)
        ORDER BY startsAt, hearings.id`,
-      [cutoffAt],
+      [cutoffAt, await this.findPlanningHorizon(now)],
     );
     const bailSchedules = await this.database.selectAll(SELECT_BAIL_SCHEDULES);
+    // The limit allows for the to-dos around today, whose reminders may have passed.
     const todos = await this.database.selectAll(
-      `SELECT prepItems.id, text, dueDate, ${MATTER_COLUMNS}
-       FROM prepItems ${ACTIVE_MATTER_JOIN}
-       WHERE kind = 'todo' AND NOT done AND dueDate >= date(? / 1000, 'unixepoch')
-       ORDER BY dueDate, prepItems.id`,
-      [cutoffAt],
+      `WITH todos AS (
+         SELECT prepItems.id, text, dueDate, ${MATTER_COLUMNS}
+         FROM prepItems ${ACTIVE_MATTER_JOIN}
+         WHERE kind = 'todo' AND NOT done AND dueDate >= date(?1 / 1000, 'unixepoch'))
+       SELECT * FROM todos ORDER BY dueDate, id
+       LIMIT ?2 + (SELECT COUNT(*) FROM todos
+                   WHERE dueDate <= date(?1 / 1000, 'unixepoch', '+2 days'))`,
+      [cutoffAt, MAX_PENDING_REMINDERS + 1],
     );
     return { hearings, bailSchedules, todos };
   }
 
-  /** Makes every hearing's notificationIds match `reminders`, writing only the rows that differ. */
+  /** Makes every hearing's notificationIds match `reminders`, with no write if they already do. */
   async saveNotificationIds(reminders) {
     const hearings = await this.database.selectAll(
       `SELECT id, notificationIds FROM hearings
@@ -35,18 +58,16 @@ class ReminderRepository {
     );
     const listIds = (hearing) =>
       reminders.filter(({ hearingId }) => hearingId === hearing.id).map(({ id }) => id);
-    const changedHearings = hearings.filter(
-      (hearing) => listIds(hearing).join() !== hearing.notificationIds.join(),
-    );
-    if (changedHearings.length === 0) return;
+    const changedEntries = hearings
+      .filter((hearing) => listIds(hearing).join() !== hearing.notificationIds.join())
+      .map((hearing) => [hearing.id, listIds(hearing)]);
+    if (changedEntries.length === 0) return;
 
-    await this.database.runInTransaction(async (transaction) => {
-      for (const hearing of changedHearings) {
-        await transaction.updateRecord('hearings', hearing.id, {
-          notificationIds: listIds(hearing),
-        });
-      }
-    });
+    await this.database.runStatement(
+      `UPDATE hearings SET notificationIds = changed.value
+       FROM json_each(?) AS changed WHERE hearings.id = changed.key`,
+      [JSON.stringify(Object.fromEntries(changedEntries))],
+    );
   }
 }
 

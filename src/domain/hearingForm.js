@@ -8,7 +8,7 @@ import { findZone, getDatePart, getDeviceZone, getTimePart, toInstant } from './
 const FIRST_USUAL_TIME = '08:00';
 const LAST_USUAL_TIME = '17:00';
 const SATURDAY = 6;
-const CLASH_WINDOW_MS = 3 * HOUR_MS;
+export const CLASH_WINDOW_MS = 3 * HOUR_MS;
 
 const findFormZone = (timeZone, deviceTimeZone) =>
   timeZone === deviceTimeZone ? getDeviceZone(timeZone) : findZone(timeZone);
@@ -61,7 +61,7 @@ export const fromHearingFormValues = ({ date, time, timeZone, ...details }, devi
 });
 
 /** Returns a note for each sign of a typing mistake. None of them blocks saving. */
-export const listMistakeNotes = ({ date, time, startsAt, otherHearings }) => {
+export const listMistakeNotes = ({ date, time, hasClash }) => {
   const notes = [];
   const weekday = date && parseWallClock(date).weekday;
   if (weekday >= SATURDAY) {
@@ -70,10 +70,7 @@ export const listMistakeNotes = ({ date, time, startsAt, otherHearings }) => {
   if (time && (time < FIRST_USUAL_TIME || time > LAST_USUAL_TIME)) {
     notes.push(`${formatTime(time)} is outside usual court hours. Check am and pm.`);
   }
-  if (
-    startsAt &&
-    otherHearings.some((other) => Math.abs(other.startsAt - startsAt) <= CLASH_WINDOW_MS)
-  ) {
+  if (hasClash) {
     notes.push('You have another hearing within 3 hours of this one.');
   }
   return notes;

@@ -13,7 +13,7 @@ const OUTCOME_PROMPT_MIN_DELAY_MS = 2 * HOUR_MS;
 const DUE_DATE_REMINDER_TIME = '09:00';
 
 /** Upper bound of the month offset: 31 days and a daylight saving change. */
-const MAX_OFFSET_MS = 32 * DAY_MS;
+export const MAX_OFFSET_MS = 32 * DAY_MS;
 
 const getCourtDateTime = (hearing) =>
   DateTime.fromMillis(hearing.startsAt, { zone: getCourtZone(hearing) });
@@ -29,8 +29,17 @@ export const computeReminderTimes = (hearing) => {
   };
 };
 
+const reminderTimesByStart = new Map();
+
+/** Memoises computeReminderTimes, whose zone lookups are native calls on Hermes. */
+const getReminderTimes = (hearing) => {
+  const key = `${hearing.startsAt} ${hearing.timeZone}`;
+  if (!reminderTimesByStart.has(key)) reminderTimesByStart.set(key, computeReminderTimes(hearing));
+  return reminderTimesByStart.get(key);
+};
+
 const listHearingTriggers = (hearing, settings) => {
-  const triggers = Object.entries(computeReminderTimes(hearing))
+  const triggers = Object.entries(getReminderTimes(hearing))
     .filter(([offsetKey]) => settings.offsetsEnabled[offsetKey])
     .map(([offsetKey, fireAt]) => ({ source: hearing, offsetKey, fireAt }));
   if (!hearing.departureOffsetMinutes) return triggers;

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAdapters, useServices } from '../contexts/DependenciesContext';
 import { useSnackbar } from '../contexts/SnackbarContext';
+import { useToday } from '../contexts/TimeContext';
 
 /** Starts the launch and foreground work. No screen waits for it. */
 const useAppLifecycle = () => {
@@ -10,15 +11,19 @@ const useAppLifecycle = () => {
   const queryClient = useQueryClient();
   const showSnackbar = useSnackbar();
 
+  const today = useToday();
+
+  // The overview holds only the hearings around the day on which it was loaded.
+  useEffect(() => {
+    queryClient.invalidateQueries({ queryKey: ['overview'] });
+  }, [queryClient, today]);
+
   useEffect(() => {
     reminderService.reconcileReminders();
     return appState.addListener((state) => {
-      if (state !== 'active') return;
-      // The overview query is relative to the clock, which can have been set back.
-      queryClient.invalidateQueries({ queryKey: ['overview'] });
-      reminderService.reconcileReminders();
+      if (state === 'active') reminderService.reconcileReminders();
     });
-  }, [appState, queryClient, reminderService]);
+  }, [appState, reminderService]);
 
   useEffect(() => {
     const cleanUpFiles = async () => {

@@ -1,5 +1,6 @@
 import { useAdapters, useServices } from '../contexts/DependenciesContext';
 import { useDialogs } from '../contexts/DialogContext';
+import { CLASH_WINDOW_MS } from '../domain/hearingForm';
 import { hasStarted } from '../domain/hearings';
 import { formatDateWithYear, formatTime } from '../utils/dateFormat';
 import { useRefetchAfter, useStoredQuery } from './useStoredData';
@@ -12,6 +13,22 @@ export const useCourthouses = () => {
     tables: [],
     queryFn: () => hearingRepository.listCourthouses(),
   });
+};
+
+/** Not refetched after a write, which would report the saved hearing as clashing with itself. */
+export const useHasClash = (startsAt, hearingId) => {
+  const { hearingRepository } = useServices();
+  return useStoredQuery({
+    queryKey: ['clash', startsAt, hearingId],
+    tables: [],
+    enabled: startsAt !== undefined,
+    queryFn: () =>
+      hearingRepository.hasHearingNear({
+        startsAt,
+        windowMs: CLASH_WINDOW_MS,
+        excludedId: hearingId,
+      }),
+  }).data;
 };
 
 export const useHearingMutations = () => {

@@ -1,14 +1,10 @@
 import { useMemo } from 'react';
-import { DAY_MS } from '../constants/time';
 import { useAdapters, useServices } from '../contexts/DependenciesContext';
 import { useTransitionTime } from '../contexts/TimeContext';
 import { groupMatters } from '../domain/overview';
 import { useRefetchAfter, useStoredQuery } from './useStoredData';
 
-/** Covers every hearing whose court day can still be today. */
-const RECENT_HEARING_WINDOW_MS = 2 * DAY_MS;
-
-/** Loads `{ matters, hearings }`: every matter, with its latest and upcoming hearings. */
+/** Loads `{ matters, hearings }`: every matter, with the hearings that Home needs. */
 export const useOverview = () => {
   const { clock } = useAdapters();
   const { matterRepository, hearingRepository } = useServices();
@@ -18,7 +14,7 @@ export const useOverview = () => {
     queryFn: async () => {
       const [matters, hearings] = await Promise.all([
         matterRepository.listMatters(),
-        hearingRepository.listCurrentHearings(clock.getNow() - RECENT_HEARING_WINDOW_MS),
+        hearingRepository.listCurrentHearings(clock.getNow()),
       ]);
       return { matters, hearings };
     },

@@ -91,9 +91,8 @@ class DocumentService {
   /** Deletes the document files that have no row, and every temporary file. */
   deleteOrphanedFiles() {
     return this.fileStorageService.runExclusive(async () => {
-      const referencedUris = new Set(await this.documentRepository.listLocalUris());
-      for (const localUri of await this.fileStorageService.listDocumentFiles()) {
-        if (referencedUris.has(localUri)) continue;
+      const fileNames = await this.fileStorageService.listDocumentFiles();
+      for (const localUri of await this.documentRepository.listUnreferencedFiles(fileNames)) {
         await this.fileSystem.deleteFile(this.fileStorageService.getDocumentUri(localUri));
       }
       await this.fileStorageService.deleteTemporaryFiles();

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { MAX_PENDING_REMINDERS } from '../constants/limits';
-import { DAY_MS, HOUR_MS } from '../constants/time';
+import { HOUR_MS } from '../constants/time';
 import { isReminderCurrent, isSameReminder, planReminders } from '../domain/reminders';
 import ObservableValue from '../utils/ObservableValue';
 
@@ -113,7 +113,7 @@ class ReminderService {
   }
 
   async loadPlannerInput() {
-    const sources = await this.reminderRepository.listReminderSources(this.clock.getNow() - DAY_MS);
+    const sources = await this.reminderRepository.listReminderSources(this.clock.getNow());
     return {
       ...sources,
       settings: this.settingsService.getSettings(),

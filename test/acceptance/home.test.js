@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { MINUTE_MS } from '../../src/constants/time';
+import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
 import { buildHearing, buildMatter, toSydneyInstant } from '../fakes/records';
 import {
   getControl,
@@ -55,6 +55,17 @@ test('moves a matter to Earlier when its hearing turns Past', async () => {
   await simulateEvent(() => phone.clock.advanceTime(MINUTE_MS));
 
   expect(listTexts(/^(Next court date|Earlier|Past)$/)).toEqual(['Earlier', 'Past']);
+});
+
+test('shows the following hearing after weeks in the background', async () => {
+  const hearings = ['2027-03-16T10:00', '2027-03-30T10:00', '2027-04-27T10:00'].map(
+    (localDateTime) => buildHearing({ localDateTime }),
+  );
+  const phone = await renderApp({ tables: buildMatterTables({ hearings }) });
+
+  await suspendApp(phone, 40 * DAY_MS);
+
+  expect(screen.getByText('14 days')).toBeVisible();
 });
 
 test('names the court zone after the phone changes zone', async () => {

@@ -152,6 +152,21 @@ describe('Add matter', () => {
     expect(listHearingTimes(phone)).toEqual(['2027-04-17T10:00']);
   });
 
+  test.each([
+    ['13:00', 1],
+    ['13:01', 0],
+  ])('with another hearing at %s, shows %i clash notes for 10:00', async (time, noteCount) => {
+    await renderApp({
+      tables: buildMatterTables({
+        hearings: [buildHearing({ localDateTime: `2027-04-13T${time}` })],
+      }),
+    });
+
+    await fillMatterForm({ date: '2027-04-13' });
+
+    expect(screen.queryAllByText(/another hearing within 3 hours/)).toHaveLength(noteCount);
+  });
+
   test('reminds by Sydney time for a Sydney hearing entered on a Perth phone', async () => {
     const phone = await renderApp({ timeZone: 'Australia/Perth' });
 

@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '../../src/constants/time';
+import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
 import { computeReminderTimes } from '../../src/domain/reminders';
-import { buildBail, buildHearing, MATTER_ID } from '../fakes/records';
+import { buildBail, buildHearing, MATTER_ID, NOW } from '../fakes/records';
 import {
   buildMatterTables,
   createPhone,
@@ -41,6 +41,33 @@ describe('with 20 hearings', () => {
     expect(listArmedValues(phone, 'fireAt')).toEqual(allTimes.slice(5, 65));
   });
 });
+
+test.each(['month', 'hour'])(
+  'with 200 daily hearings, the %s offset alone fills the soonest 60 slots',
+  async (offsetKey) => {
+    const hearings = Array.from({ length: 200 }, (_, index) =>
+      buildHearing({ startsAt: NOW + index * DAY_MS }),
+    );
+    const offsetsEnabled = {
+      month: false,
+      week: false,
+      day: false,
+      hour: false,
+      [offsetKey]: true,
+    };
+    const phone = await createPhone({
+      tables: buildMatterTables({ hearings }),
+      settings: { offsetsEnabled },
+    });
+
+    await launchServices(phone);
+
+    const allTimes = hearings.map((hearing) => computeReminderTimes(hearing)[offsetKey]);
+    expect(listArmedValues(phone, 'fireAt')).toEqual(
+      allTimes.filter((time) => time > NOW).slice(0, 60),
+    );
+  },
+);
 
 test('stores the scheduled ids in notificationIds', async () => {
   const { phone } = await launchWithTables();

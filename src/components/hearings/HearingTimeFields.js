@@ -5,8 +5,8 @@ import { useDeviceTimeZone, useTime } from '../../contexts/TimeContext';
 import { listMistakeNotes, resolveStart } from '../../domain/hearingForm';
 import { formatDayDistance } from '../../domain/hearingText';
 import { formatZoneName } from '../../domain/timeZones';
+import { useHasClash } from '../../hooks/useHearings';
 import useLayoutMode from '../../hooks/useLayoutMode';
-import { useOverview } from '../../hooks/useMatters';
 import { SPACING } from '../../styles/tokens';
 import { formatTime } from '../../utils/dateFormat';
 import { joinDetails } from '../../utils/textFormat';
@@ -40,11 +40,9 @@ const HearingTimeFields = ({ form, hearingId }) => {
   });
   const [isZoneSheetOpen, setIsZoneSheetOpen] = useState(false);
   const { isCompact } = useLayoutMode();
-  const storedHearings = useOverview().data?.hearings ?? [];
   const start = resolveStart({ date, time, timeZone }, useDeviceTimeZone());
-  // The hearings at the first render: a later refetch would include the one being saved.
-  const [otherHearings] = useState(() => storedHearings.filter(({ id }) => id !== hearingId));
-  const notes = listMistakeNotes({ date, time, startsAt: start?.startsAt, otherHearings });
+  const hasClash = useHasClash(start?.startsAt, hearingId);
+  const notes = listMistakeNotes({ date, time, hasClash });
 
   // Whether the time exists depends on the date and the zone too.
   const revalidateTime = () =>
