@@ -1,5 +1,3 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
-
 const SHARED_COLORS = {
   heroStart: '#2C3E50',
   heroEnd: '#1A2634',
@@ -94,13 +92,14 @@ const mapPaperColors = (colors) => ({
   },
 });
 
-const createTheme = (paperTheme, colors) => ({
-  ...paperTheme,
+/** PaperProvider supplies the other theme fields. Importing its themes would bundle all of Paper. */
+const createTheme = ({ dark, colors }) => ({
+  dark,
   colors: { ...SHARED_COLORS, ...mapPaperColors(colors), ...colors },
 });
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
+export const LIGHT_THEME = createTheme({ dark: false, colors: LIGHT_COLORS });
+export const DARK_THEME = createTheme({ dark: true, colors: DARK_COLORS });
 
 /** Pairs of color tokens for pills, banners, tiles and buttons. */
 export const TONES = {
