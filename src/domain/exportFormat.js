@@ -31,10 +31,9 @@ const parseJson = (text) => {
     // trim also removes a byte-order mark.
     return JSON.parse(text.trim());
   } catch {
-    throw new AppError(
-      text.includes(FORMAT_NAME) ? 'truncated' : 'notBackup',
-      'text is not valid JSON',
-    );
+    if (!text.includes(FORMAT_NAME)) throw new AppError('notBackup', 'text is not JSON');
+    const hasUnclosedObject = text.split('{').length > text.split('}').length;
+    throw new AppError(hasUnclosedObject ? 'truncated' : 'malformed', 'text is not valid JSON');
   }
 };
 
@@ -59,7 +58,7 @@ const listUniqueKeys = ({ id, matterId, role }) =>
   [id ?? matterId, role && `${matterId} ${role}`].filter(Boolean);
 
 const parseRecords = (tableName, records, matterIds) => {
-  if (!Array.isArray(records)) throw new AppError('truncated', `${tableName} is not an array`);
+  if (!Array.isArray(records)) throw new AppError('malformed', `${tableName} is not an array`);
   const seenKeys = new Set();
 
   return records.map((record, index) => {
@@ -81,13 +80,12 @@ const parseRecords = (tableName, records, matterIds) => {
 
 /**
  * Validates the JSON `text` of an export and returns `{ exportedAt, settings, snapshot }`. Throws an
- * AppError whose code is 'notBackup', 'truncated', 'newerFormat' or 'invalidRecord'.
+ * AppError whose code is 'notBackup', 'truncated', 'malformed', 'newerFormat' or 'invalidRecord'.
  */
 export const parseExport = (text) => {
   const json = parseJson(text);
-  if (json?.format !== FORMAT_NAME || !(json.formatVersion >= 1)) {
-    throw new AppError('notBackup', `format is not ${FORMAT_NAME} or formatVersion is missing`);
-  }
+  if (json?.format !== FORMAT_NAME) throw new AppError('notBackup', `format is not ${FORMAT_NAME}`);
+  if (!(json.formatVersion >= 1)) throw new AppError('malformed', 'formatVersion is not positive');
   if (json.formatVersion > FORMAT_VERSION) {
     throw new AppError(
       'newerFormat',

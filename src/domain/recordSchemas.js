@@ -59,7 +59,10 @@ export const RECORD_SCHEMAS = {
   }),
   hearings: hearingDetailsSchema.shape({
     ...childFields,
-    localDateTime: string().required().test('localDateTime', isLocalDateTime),
+    localDateTime: string()
+      .transform((text) => text?.replace(' ', 'T'))
+      .required()
+      .test('localDateTime', isLocalDateTime),
     timeZone: createLineSchema().required(),
     startsAt: instantSchema.test('matchesLocalDateTime', matchesLocalDateTime),
     outcome: longTextSchema,

@@ -175,6 +175,11 @@ describe('restore', () => {
     ],
     ['another kind of file', "This isn't a Duly backup", () => readFixture('documents/brief.pdf')],
     [
+      'an export with a syntax error',
+      'This export has been edited',
+      () => `// Comment\n${EXPORT_TEXT}`,
+    ],
+    [
       'a newer format',
       'This backup needs a newer Duly',
       () => EXPORT_TEXT.replace('"formatVersion": 1', '"formatVersion": 2'),

@@ -44,6 +44,7 @@ const restoreArchive = async (phone, contentsByName) => {
 };
 
 test.each([
+  ['a space before a time', EXPORT_TEXT.replace('T09:30', ' 09:30')],
   ['a byte-order mark', `\uFEFF${EXPORT_TEXT}`],
   ['CRLF line endings and tabs', EXPORT_TEXT.replaceAll('\n', '\r\n').replaceAll('  ', '\t')],
   [

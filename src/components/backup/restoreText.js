@@ -23,6 +23,10 @@ const ERROR_TEXTS = {
     title: 'This file is damaged or cut short',
     message: 'Copy or download it again, then try once more.',
   },
+  malformed: {
+    title: 'This export has been edited',
+    message: 'It is no longer in the form Duly wrote. Use the original file.',
+  },
   newerFormat: {
     title: 'This backup needs a newer Duly',
     message: 'Update the app, then try again.',
