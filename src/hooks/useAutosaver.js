@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useAdapters, useServices } from '../contexts/DependenciesContext';
 import { findValidationError, longTextSchema } from '../domain/fieldSchemas';
@@ -7,7 +8,8 @@ import useLeaveGuard from './useLeaveGuard';
 import useStableCallback from './useStableCallback';
 
 /** Returns an Autosaver for long text that also saves when the app leaves the foreground. */
-export const useAutosaver = (initialText, onSave) => {
+export const useAutosaver = (storedText, onSave) => {
+  const isFocused = useIsFocused();
   const { appState } = useAdapters();
   const { logService } = useServices();
   const saveText = useStableCallback((text) => onSave(longTextSchema.cast(text) ?? ''));
@@ -15,7 +17,7 @@ export const useAutosaver = (initialText, onSave) => {
   const [autosaver] = useState(
     () =>
       new Autosaver({
-        initialText,
+        initialText: storedText,
         saveText,
         findValidationError: (text) => findValidationError(longTextSchema, text),
         onError: (error) => logService.logError('autosave', error),
@@ -23,6 +25,11 @@ export const useAutosaver = (initialText, onSave) => {
   );
 
   useEffect(() => appState.addListener(autosaver.flushText), [appState, autosaver]);
+
+  // A tapped reminder can lead to a second editor of the same text above this one.
+  useEffect(() => {
+    if (!isFocused) autosaver.adoptStoredText(storedText);
+  }, [autosaver, isFocused, storedText]);
 
   return autosaver;
 };

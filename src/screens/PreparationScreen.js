@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import MatterScreen from '../components/matters/MatterScreen';
 import PreparationTabs from '../components/preparation/PreparationTabs';
@@ -44,8 +45,10 @@ const Preparation = ({ matter, scriptBody, initialTab }) => {
 
 const PreparationScreen = ({ route }) => {
   const { matterId, tab = 'bring' } = route.params;
-  // The editor owns the text after it has loaded, so its own saves need not re-render the screen.
-  const scriptQuery = useScriptBody(matterId, { notifyOnChangeProps: ['status'] });
+  // A focused editor owns the text, so its own saves need not re-render the screen.
+  const scriptQuery = useScriptBody(matterId, {
+    notifyOnChangeProps: useIsFocused() ? ['status'] : ['status', 'data'],
+  });
 
   return (
     <MatterScreen detailQuery={scriptQuery}>

@@ -46,6 +46,13 @@ class Autosaver {
     });
   };
 
+  /** Shows `storedText`, which another editor saved, unless this one has unsaved text. */
+  adoptStoredText(storedText) {
+    if (this.hasUnsavedText() || storedText === this.savedText) return;
+    this.savedText = storedText;
+    this.updateState({ text: storedText });
+  }
+
   updateState(changes) {
     this.state.setValue({ ...this.state.getValue(), ...changes });
   }

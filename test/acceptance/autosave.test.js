@@ -73,6 +73,18 @@ describe.each([
     expect(screen.getByLabelText(label)).toHaveDisplayValue('Last words');
   });
 
+  test('shows what a second editor, opened through a reminder, saved', async () => {
+    await advanceTimers(500);
+    await simulateEvent(() => phone.scheduler.tapReminder(phone.scheduler.listed[0]));
+    await pressControls(path[0], /^(Script|Edit notes)$/);
+
+    await typeText(label, 'Newer words');
+    await pressControls(exit);
+    while (!screen.queryByLabelText(label)) await pressControls('Back');
+
+    expect(screen.getByLabelText(label)).toHaveDisplayValue('Newer words');
+  });
+
   test('reports text over the limit without cutting it', async () => {
     await typeText(label, 'x'.repeat(100_001));
 
