@@ -25,7 +25,7 @@ const listSelects = (state) => [
   },
   { key: 'cameraPermission', label: 'Camera and photos', options: ['granted', 'denied'] },
   { key: 'passcode', label: 'Passcode', options: ['set', 'none'] },
-  { key: 'storage', label: 'Storage', options: ['working', 'slow', 'failing'] },
+  { key: 'storage', label: 'Storage', options: ['working', 'slow', 'failing', 'emptied'] },
 ];
 
 const ControlPanel = ({ adapters }) => {

@@ -21,7 +21,8 @@ const openDatabase = async () => {
     (methodName) =>
     async (...args) => {
       await simulateStorage();
-      return connection[methodName](...args);
+      const result = await connection[methodName](...args);
+      return phoneState.getValue().storage === 'emptied' && Array.isArray(result) ? [] : result;
     };
   return {
     execAsync: wrapMethod('execAsync'),

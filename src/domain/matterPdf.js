@@ -23,7 +23,9 @@ const renderHearing = (hearing) => {
   const dateTime = `${formatDateWithYear(localDateTime)}, ${formatTime(localDateTime)}`;
   return [
     buildHtml`<p class="date">${dateTime} <small>${formatZoneName(timeZone)}</small></p>`,
-    [formatHearingLocation(hearing), address, courtPhone].map(renderText),
+    [formatHearingLocation(hearing), address, courtPhone && `Court phone ${courtPhone}`].map(
+      renderText,
+    ),
   ];
 };
 

@@ -4,7 +4,7 @@ import { HOUR_MS } from '../constants/time';
 import { isReminderCurrent, isSameReminder, planReminders } from '../domain/reminders';
 import ObservableValue from '../utils/ObservableValue';
 
-export const TEST_REMINDER_ID = 'test';
+const TEST_REMINDER_ID = 'test';
 const TEST_REMINDER_DELAY_MS = 5000;
 
 /** Android can deliver an alarm this late, and lists it with a past fireAt until it does. */

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { DOCUMENT_CATEGORY_LABELS } from '../../constants/labels';
 import { documentSchema } from '../../domain/schemas';
 import useConfirmDelete from '../../hooks/useConfirmDelete';
 import { useDocumentMutations, useShareDocument } from '../../hooks/useDocuments';
@@ -7,8 +6,8 @@ import useValidatedForm from '../../hooks/useValidatedForm';
 import ActionSheet from '../ActionSheet';
 import FormField from '../forms/FormField';
 import FormSheet from '../forms/FormSheet';
-import SelectField from '../forms/SelectField';
 import MenuButton from '../MenuButton';
+import CategoryField from './CategoryField';
 
 const RenameSheet = ({ document, onClose }) => {
   const { updateDocument } = useDocumentMutations();
@@ -22,13 +21,7 @@ const RenameSheet = ({ document, onClose }) => {
       onClose={onClose}
     >
       <FormField form={form} name="name" label="Name" autoFocus selectTextOnFocus />
-      <FormField
-        form={form}
-        name="category"
-        component={SelectField}
-        label="Category"
-        labels={DOCUMENT_CATEGORY_LABELS}
-      />
+      <CategoryField form={form} />
     </FormSheet>
   );
 };

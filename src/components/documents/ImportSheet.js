@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { array } from 'yup';
-import { DOCUMENT_CATEGORY_LABELS } from '../../constants/labels';
 import { useToday } from '../../contexts/TimeContext';
 import { suggestDocumentName } from '../../domain/documents';
 import { documentSchema } from '../../domain/schemas';
@@ -8,8 +7,8 @@ import { useDocumentMutations } from '../../hooks/useDocuments';
 import useValidatedForm from '../../hooks/useValidatedForm';
 import FormField from '../forms/FormField';
 import FormSheet from '../forms/FormSheet';
-import SelectField from '../forms/SelectField';
 import LabelledProgress from '../LabelledProgress';
+import CategoryField from './CategoryField';
 
 const formSchema = documentSchema
   .pick(['category'])
@@ -66,13 +65,7 @@ const ImportSheet = ({ matterId, pickedFiles, onImported, onClose }) => {
           selectTextOnFocus
         />
       ))}
-      <FormField
-        form={form}
-        name="category"
-        component={SelectField}
-        label="Category"
-        labels={DOCUMENT_CATEGORY_LABELS}
-      />
+      <CategoryField form={form} />
     </FormSheet>
   );
 };

@@ -24,6 +24,11 @@ export const MATTER_SCENES = {
     phoneState: { storage: 'failing' },
     expectedText: "Couldn't open your data",
   },
+  'render-error': {
+    scenario: 'empty',
+    steps: ['Add matter', (app) => app.updatePhoneState({ timeZone: null }), 'Change time zone'],
+    expectedText: 'Something went wrong',
+  },
   'home-empty': {
     scenario: 'empty',
     phoneState: { notificationPermission: 'denied' },
@@ -97,6 +102,23 @@ export const MATTER_SCENES = {
   matter: { steps: [MATTER], expectedText: '2 charges' },
   'matter-longest': { scenario: 'longest', steps: [MATTER], expectedText: '2 charges' },
   'matter-no-date': { scenario: 'bare', steps: [MATTER], expectedText: 'Nothing added' },
+  'matter-gone': {
+    steps: [
+      (app) => app.waitForText('Make a backup'),
+      createStorageStep('emptied'),
+      /^Speeding fine/,
+    ],
+    expectedText: 'This is no longer here',
+  },
+  'matter-discreet': {
+    scenario: 'empty',
+    steps: [...FILL_MATTER_FORM, FILL_COURTHOUSE, /^Discreet reminders/, 'Save'],
+    expectedText: 'Lock Duly too?',
+  },
+  'matter-archived': {
+    steps: [/^Archived/, /^Parking fine/],
+    expectedText: 'This matter is archived',
+  },
   'matter-menu': { steps: [MATTER, 'Matter options'], expectedText: 'Archive' },
   'matter-delete': {
     steps: [MATTER, 'Matter options', 'Delete'],

@@ -54,6 +54,10 @@ export const SECTION_SCENES = {
     expectedText: 'No script yet',
   },
   documents: { steps: DOCUMENTS, expectedText: 'Brief of evidence' },
+  'documents-missing': {
+    steps: [MATTER, (app) => app.page.evaluate(() => caches.delete('files')), /^Documents/],
+    expectedText: 'File is missing',
+  },
   'documents-empty': { scenario: 'bare', steps: DOCUMENTS, expectedText: 'No documents yet' },
   'documents-longest-delete': {
     scenario: 'longest',
