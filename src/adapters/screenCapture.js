@@ -5,7 +5,9 @@ const screenCapture = {
   /** Blanks Android's app switcher. On iOS the app draws its own cover when inactive. */
   async setCaptureBlocked(isBlocked) {
     if (Platform.OS !== 'android') return;
-    await (isBlocked ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+    // The library skips a repeated prevent call, but a recreated activity has lost its flag.
+    await allowScreenCaptureAsync();
+    if (isBlocked) await preventScreenCaptureAsync();
   },
 };
 

@@ -1,10 +1,13 @@
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
-import { preventScreenCaptureAsync } from 'expo-screen-capture';
+import ExpoScreenCapture from 'expo-screen-capture/build/ExpoScreenCapture';
 import { Platform } from 'react-native';
 import authenticator from '../../src/adapters/authenticator';
 import screenCapture from '../../src/adapters/screenCapture';
 
-jest.mock('expo-screen-capture');
+jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
+  allowScreenCapture: jest.fn(),
+  preventScreenCapture: jest.fn(),
+}));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
   authenticateAsync: jest.fn(),
@@ -42,8 +45,11 @@ test.each([
   expect(await authenticator.authenticateUser('Unlock')).toBe(expected);
 });
 
-test('screen capture is blocked only on Android', async () => {
+test('each request to block screen capture reaches Android', async () => {
+  await screenCapture.setCaptureBlocked(true);
   await screenCapture.setCaptureBlocked(true);
 
-  expect(preventScreenCaptureAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  expect(ExpoScreenCapture.preventScreenCapture).toHaveBeenCalledTimes(
+    Platform.OS === 'android' ? 2 : 0,
+  );
 });
