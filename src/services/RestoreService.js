@@ -49,10 +49,11 @@ class RestoreService {
         ...backup.snapshot,
         documents: stagedDocuments.map(({ document }) => document),
       };
+      const lastBackupAt = backup.missingDocuments.length === 0 ? backup.exportedAt : null;
       const addedCounts = await this.commitBackup({
         snapshot,
         stagedDocuments,
-        settings: backup.settings,
+        settings: { ...backup.settings, lastBackupAt },
       });
       return {
         counts: countRecords(snapshot),
@@ -86,12 +87,12 @@ class RestoreService {
     }
   }
 
-  /** A privacy setting can only turn on. Reminder switches apply only to a phone with no matters. */
-  async mergeSettings({ appLock, titleOnlyNotifications, ...reminderSettings }) {
+  /** A privacy setting can only turn on. The others apply only to a phone with no matters. */
+  async mergeSettings({ appLock, titleOnlyNotifications, ...otherSettings }) {
     const current = this.settingsService.getSettings();
     const hasMatters = (await this.matterRepository.listMatters()).length > 0;
     await this.settingsService.updateSettings({
-      ...(hasMatters ? {} : reminderSettings),
+      ...(hasMatters ? {} : otherSettings),
       appLock: current.appLock || appLock,
       titleOnlyNotifications: current.titleOnlyNotifications || titleOnlyNotifications,
     });

@@ -97,6 +97,17 @@ describe('the offer on Home', () => {
     expect(queryControl('Make a backup')).toBeNull();
   });
 
+  test('is absent after a backup is restored to a new phone', async () => {
+    await chooseFile(await renderApp(), readFixture('backup-v1.zip'));
+    await enterPassword(PASSWORD);
+
+    await pressControls('Restore');
+    await waitUntilIdle();
+    await pressControls('Go to Matters');
+
+    expect(queryControl('Make a backup')).toBeNull();
+  });
+
   test('stays dismissed after a restart', async () => {
     const phone = await renderApp({ tables: COMPLETE_TABLES });
 
