@@ -37,6 +37,7 @@ module.exports = defineConfig([
         'error',
         { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' },
       ],
+      curly: ['error', 'multi-line'],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },

@@ -32,7 +32,8 @@ export const scaleText = (fontScale) => {
       style.fontSize = `${fontSize * scale}px`;
       style.setProperty('--font-scale', scale);
     }
-    if (style.lineHeight.endsWith('px'))
+    if (style.lineHeight.endsWith('px')) {
       style.lineHeight = `calc(${style.lineHeight} * var(--font-scale, 1))`;
+    }
   }
 };

@@ -16,8 +16,9 @@ class PreviewScheduler extends FakeScheduler {
   }
 
   async requestPermission() {
-    if ((await this.getPermissionStatus()) === 'undetermined')
+    if ((await this.getPermissionStatus()) === 'undetermined') {
       updatePhoneState({ notificationPermission: 'granted' });
+    }
   }
 
   updateState(changes) {

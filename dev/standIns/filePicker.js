@@ -22,8 +22,9 @@ const openFileDialog = async (inputProperties) => {
 };
 
 const pickImages = async (inputProperties) => {
-  if (phoneState.getValue().cameraPermission !== 'granted')
+  if (phoneState.getValue().cameraPermission !== 'granted') {
     throw new AppError('permissionDenied', 'cameraPermission is not granted');
+  }
   const files = await openFileDialog({ accept: 'image/*', ...inputProperties });
   return files.map((file) => ({ ...file, name: null }));
 };

@@ -9,8 +9,9 @@ let connectionPromise;
 const simulateStorage = async () => {
   const { storage } = phoneState.getValue();
   if (storage === 'failing') throw new Error('Simulated storage failure');
-  if (storage === 'slow')
+  if (storage === 'slow') {
     await new Promise((resolve) => setTimeout(resolve, SLOW_STORAGE_DELAY_MS));
+  }
 };
 
 /** A real expo-sqlite database in the browser's storage. Only one tab can have it open. */

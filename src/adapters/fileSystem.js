@@ -55,8 +55,9 @@ const fileSystem = {
 
   /** Android needs no call, because the manifest sets allowBackup to false. */
   async excludeFromBackup(uri) {
-    if (Platform.OS === 'ios')
+    if (Platform.OS === 'ios') {
       await ReactNativeBlobUtil.ios.excludeFromBackupKey(uri.replace('file://', ''));
+    }
   },
 };
 

@@ -15,8 +15,9 @@ const buildTrigger = ({ fireAt, weekly }) => {
       channelId: CHANNEL_ID,
     };
   }
-  if (!Number.isFinite(fireAt))
+  if (!Number.isFinite(fireAt)) {
     throw new TypeError(`fireAt must be a finite number, received ${fireAt}`);
+  }
   return { type: 'date', date: fireAt, channelId: CHANNEL_ID };
 };
 
@@ -61,10 +62,11 @@ const scheduler = {
   async getPermissionStatus() {
     const channel = await ensureChannel();
     const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (status === 'granted')
+    if (status === 'granted') {
       return channel?.importance === Notifications.AndroidImportance.NONE
         ? 'channelBlocked'
         : 'granted';
+    }
     // Android reports 'denied' before it has ever asked. It also does when the runtime permission is
     // granted but notifications are switched off, and then a prompt would do nothing.
     return canAskAgain && !granted ? 'undetermined' : 'denied';

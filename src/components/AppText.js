@@ -1,6 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { MAX_DISPLAY_FONT_SCALE, MIN_DISPLAY_FONT_SIZE, TYPOGRAPHY } from '../styles/tokens';
+import { preventUnitBreaks } from '../utils/textFormat';
 
 /** `variant` is a key of TYPOGRAPHY and `color` is a theme color token. */
 const AppText = ({
@@ -8,6 +9,7 @@ const AppText = ({
   color = 'onSurface',
   isCentered = false,
   style,
+  children,
   ...textProps
 }) => {
   const { colors } = useTheme();
@@ -24,7 +26,9 @@ const AppText = ({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? preventUnitBreaks(children) : children}
+    </Text>
   );
 };
 

@@ -11,8 +11,9 @@ const CollapsedBanners = ({ notices, groupTitle, tone }) => {
   if (notices.length === 0) return null;
 
   const [{ icon, title, subtitle, onPress }] = notices;
-  if (notices.length === 1)
+  if (notices.length === 1) {
     return <Banner tone={tone} icon={icon} title={title} message={subtitle} onPress={onPress} />;
+  }
   return (
     <>
       <Banner

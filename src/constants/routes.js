@@ -27,7 +27,7 @@ export const ROUTES = {
   CALENDAR: 'Calendar',
   MATTER_PDF: 'MatterPdf', // matterId
 
-  ARTICLE: 'Article', // articleId, matterId?
+  ARTICLE: 'Article', // articleId, matterId?, isAfterCourt?
   GLOSSARY: 'Glossary',
   HELP_LINES: 'HelpLines',
 

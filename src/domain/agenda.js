@@ -50,8 +50,9 @@ export const groupMonthEvents = ({ hearings, todos, bailSchedules }, isoMonth, t
 export const listAgendaEvents = (eventsByDate, startDate) => {
   const firstEventsBySource = new Map();
   for (const event of [...eventsByDate.values()].flat()) {
-    if (event.date >= startDate && !firstEventsBySource.has(event.source))
+    if (event.date >= startDate && !firstEventsBySource.has(event.source)) {
       firstEventsBySource.set(event.source, event);
+    }
   }
   return [...firstEventsBySource.values()];
 };

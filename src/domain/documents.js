@@ -40,6 +40,7 @@ export const suggestDocumentName = (fileName, today) =>
   `Photo ${formatDateWithoutYear(today)}`;
 
 export const assertSizeLimit = (sizeBytes, maxBytes) => {
-  if (sizeBytes > maxBytes)
+  if (sizeBytes > maxBytes) {
     throw new AppError('tooLarge', `sizeBytes ${sizeBytes} exceeds maxBytes ${maxBytes}`);
+  }
 };

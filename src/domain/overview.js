@@ -7,8 +7,9 @@ import { findCourtDayHearing, findLatestStartedHearing, findNextHearing } from '
  */
 export const findPrompt = (hearings, now) => {
   const latestHearing = findLatestStartedHearing(hearings, now);
-  if (latestHearing && !latestHearing.outcomeType)
+  if (latestHearing && !latestHearing.outcomeType) {
     return { type: 'outcome', hearing: latestHearing };
+  }
   const isSettled = findNextHearing(hearings, now) || latestHearing?.outcomeType === 'finished';
   return isSettled ? null : { type: 'courtDate' };
 };

@@ -18,7 +18,7 @@ const ARTICLES = { ...COURT_ARTICLES, ...HELP_ARTICLES };
 const HELP_LINES = HELP_LINE_GROUPS.flatMap((group) => group.lines);
 
 const ArticleScreen = ({ navigation, route }) => {
-  const { articleId, matterId } = route.params;
+  const { articleId, matterId, isAfterCourt } = route.params;
   const { title, intro, sections, isTimeline, helpLineNames } = ARTICLES[articleId];
 
   return (
@@ -39,7 +39,10 @@ const ArticleScreen = ({ navigation, route }) => {
             />
           </RowGroup>
         )}
-        <ArticleSections sections={sections} isTimeline={isTimeline} />
+        <ArticleSections
+          sections={sections.filter((section) => !(isAfterCourt && section.isBeforeCourt))}
+          isTimeline={isTimeline}
+        />
         <LegalNotice />
       </ScrollContent>
     </Screen>

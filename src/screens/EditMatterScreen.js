@@ -20,8 +20,9 @@ const EditMatterForm = ({ matter }) => {
 
   /** Resolves to 'replace', 'add', or null when cancelled. */
   const chooseSaveMode = async (hearing) => {
-    if (getDatePart(hearing.localDateTime) === getDatePart(nextHearing.localDateTime))
+    if (getDatePart(hearing.localDateTime) === getDatePart(nextHearing.localDateTime)) {
       return 'replace';
+    }
     const oldDate = formatHearingDate(nextHearing, clock.getNow());
     const newDate = formatHearingDate(hearing, clock.getNow());
     return requestChoice({

@@ -74,7 +74,14 @@ const MatterDetail = ({ matter, navigation }) => {
 const MatterDetailScreen = ({ navigation, route }) => {
   const query = useMatter(route.params.matterId);
   return (
-    <Screen header={<Header isHero action={query.data && <MatterMenu matter={query.data} />} />}>
+    <Screen
+      header={
+        <Header
+          isHero={query.isPending || Boolean(query.data)}
+          action={query.data && <MatterMenu matter={query.data} />}
+        />
+      }
+    >
       <QueryBoundary query={query}>
         {(matter) => <MatterDetail matter={matter} navigation={navigation} />}
       </QueryBoundary>

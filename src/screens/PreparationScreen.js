@@ -26,8 +26,9 @@ const Preparation = ({ matter, scriptBody, initialTab }) => {
     </>
   );
 
-  if (tab === 'script')
+  if (tab === 'script') {
     return <ScriptEditor matterId={matter.id} autosaver={scriptAutosaver} header={header} />;
+  }
   return (
     <QueryBoundary query={prepItemsQuery}>
       {(prepItems) => (

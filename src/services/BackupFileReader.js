@@ -48,8 +48,9 @@ class BackupFileReader {
     const entry = archive.entriesByName.get(EXPORT_ENTRY_NAME);
     if (!entry) throw new AppError('notBackup', `Archive has no ${EXPORT_ENTRY_NAME} entry`);
     assertSizeLimit(entry.sizeBytes, MAX_EXPORT_JSON_BYTES);
-    if (entry.isEncrypted && !archive.password)
+    if (entry.isEncrypted && !archive.password) {
       throw new AppError('passwordRequired', 'Archive is encrypted and password is empty');
+    }
     await this.extractEntries(archive, [entry]);
     return `${archive.directoryUri}${entry.name}`;
   }

@@ -19,8 +19,9 @@ class DocumentPickerService {
 
   /** Resolves to the files picked from `source`, 'camera', 'photos' or 'files'. */
   async pickDocuments(source, matterId) {
-    if (source === 'files')
+    if (source === 'files') {
       return this.filePicker.pickFiles({ mimeTypes: PICKER_MIME_TYPES, isMultiple: true });
+    }
     if (source === 'photos') return this.filePicker.pickPhotos();
 
     // Android may end the process while the camera is open. recoverPendingPhoto needs the matter.

@@ -74,8 +74,9 @@ class RestoreService {
       ({ document }) => !storedFileNames.has(document.localUri),
     );
     try {
-      for (const { stagedUri, document } of newFiles)
+      for (const { stagedUri, document } of newFiles) {
         await this.fileStorageService.moveIntoDocuments(stagedUri, document.localUri);
+      }
       await this.mergeSettings(settings);
       return await this.snapshotRepository.mergeSnapshot(snapshot);
     } catch (error) {

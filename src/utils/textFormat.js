@@ -13,3 +13,7 @@ export const formatFileSize = (sizeBytes) => {
   const kilobytes = Math.max(1, Math.round(sizeBytes / BYTES_PER_KILOBYTE));
   return kilobytes < 1000 ? `${kilobytes} KB` : `${(kilobytes / BYTES_PER_KILOBYTE).toFixed(1)} MB`;
 };
+
+/** Joins a number to its unit with a no-break space, so that "9:30 am" stays on one line. */
+export const preventUnitBreaks = (text) =>
+  text.replace(/(\d) (?=(am|pm|h|m|KB|MB)\b)/g, '$1\u00A0');

@@ -68,8 +68,9 @@ describe('the Court day screen', () => {
   });
 
   test('shows the time, the room and the open questions', () => {
-    for (const text of ['Today, 9:30 am', '1 h 40 m', /^Court 1\.2/, 'Open question'])
+    for (const text of ['Today, 9:30 am', '1 h 40 m', /^Court 1\.2/, 'Open question']) {
       expect(screen.getByText(text)).toBeVisible();
+    }
   });
 
   test('hands the courthouse to the maps app', async () => {

@@ -105,8 +105,9 @@ class PreviewPage {
   /** Opens `scene`, an entry of SCENES, and waits until it has settled. */
   async showScene({ steps = [], expectedText, ...options }, fontScale) {
     await this.openApp({ ...options, fontScale });
-    for (const step of steps)
+    for (const step of steps) {
       await (typeof step === 'function' ? step(this) : this.pressControls(step));
+    }
     await this.waitForText(expectedText);
     await this.page.evaluate(() => document.fonts.ready);
     await this.page.waitForTimeout(300);

@@ -11,8 +11,9 @@ export const createTemporaryDirectory = () => {
 };
 
 export const deleteTemporaryDirectories = () => {
-  for (const directory of temporaryDirectories.splice(0))
+  for (const directory of temporaryDirectories.splice(0)) {
     fs.rmSync(directory, { recursive: true, force: true });
+  }
 };
 
 export const toPath = (uri) => decodeURIComponent(uri.replace('file://', ''));

@@ -33,8 +33,9 @@ class FakeScheduler {
 
     this.removeRequests([id]);
     if (isPast) return id;
-    if (this.listed.length >= IOS_PENDING_LIMIT)
+    if (this.listed.length >= IOS_PENDING_LIMIT) {
       throw new Error(`Pending count exceeds ${IOS_PENDING_LIMIT}`);
+    }
     this.updateState({ listed: [...this.listed, reminder], armedIds: [...this.armedIds, id] });
     return id;
   }
@@ -105,8 +106,9 @@ class FakeScheduler {
 
   deliverDueReminders() {
     for (const reminder of this.listArmedReminders()) {
-      if (!reminder.weekly && reminder.fireAt <= this.clock.getNow())
+      if (!reminder.weekly && reminder.fireAt <= this.clock.getNow()) {
         this.deliverReminder(reminder);
+      }
     }
   }
 

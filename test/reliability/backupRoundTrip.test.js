@@ -139,8 +139,9 @@ test('backup, deleteAllData and restore preserve generated records, files and re
     option(line),
     async (tables, password) => {
       const phone = await createPhone({ tables });
-      for (const { localUri, bytes } of tables.documents)
+      for (const { localUri, bytes } of tables.documents) {
         phone.fileSystem.writeSandboxFile(`data/documents/${localUri}`, bytes);
+      }
       const { backupService, dataResetService, restoreService, reminderService } =
         await launchServices(phone);
       const expectedState = readState(phone);

@@ -45,8 +45,9 @@ export const injectFault = (
     const method = adapter[methodName].bind(adapter);
     adapter[methodName] = async (...args) => {
       const index = callCount++;
-      if (index === callIndex || (isCrash && index > callIndex))
+      if (index === callIndex || (isCrash && index > callIndex)) {
         throw new Error(`Injected fault in ${methodName}`);
+      }
       return method(...args);
     };
   }

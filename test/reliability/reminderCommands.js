@@ -70,8 +70,9 @@ export const COMMANDS = {
     if (
       isFuture(model, entry) &&
       record.startsAt !== convertWallTime(hearing.wallTime, hearing.timeZone)
-    )
+    ) {
       hearing.matter.archived = false;
+    }
     Object.assign(hearing, entry);
   }),
 

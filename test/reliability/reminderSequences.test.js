@@ -57,8 +57,9 @@ const runStep = async (context, { commandName, fault, callIndex, input }) => {
   if (fault === 'forceStop') phone.scheduler.simulateForceStop();
   if (fault === 'forceStop' || fault === 'crash') context.services = await launchServices(phone);
   // Only a failure that the app reports is retried, so an unreported one fails the comparison.
-  else if (services.reminderService.status.getValue().hasFailed)
+  else if (services.reminderService.status.getValue().hasFailed) {
     await services.reminderService.reconcileReminders();
+  }
 };
 
 const toKey = ({ sourceId, offsetKey, fireAt, weekly }) =>

@@ -48,8 +48,9 @@ const describeInvalidRecord = ({ tableName, index, name, field }) => {
 
 /** Returns the `{ title, message }` that explains why a restore was refused. */
 export const describeRestoreError = ({ code, details }) => {
-  if (code === 'invalidRecord')
+  if (code === 'invalidRecord') {
     return { title: "Part of this file isn't valid", message: describeInvalidRecord(details) };
+  }
   if (code === 'invalidDocument') {
     return {
       title: "A document in this file can't be used",

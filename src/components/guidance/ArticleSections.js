@@ -36,7 +36,7 @@ const ArticleSections = ({ sections, isTimeline = false }) => {
 };
 
 const styles = StyleSheet.create({
-  sections: { paddingHorizontal: SPACING.xs },
+  sections: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
   text: { gap: 2, paddingBottom: SPACING.md },
 });
 

@@ -1,9 +1,9 @@
 import { useTime } from '../../contexts/TimeContext';
 import { formatHearingDateTime } from '../../domain/hearingText';
+import { preventUnitBreaks } from '../../utils/textFormat';
 
 /** Renders a string for a parent Text, so that only this component follows the minute timer. */
 const HearingDateTime = ({ hearing }) =>
-  // A no-break space keeps am or pm on the line of its time.
-  formatHearingDateTime(hearing, useTime()).replace(/ (?=[ap]m\b)/, '\u00A0');
+  preventUnitBreaks(formatHearingDateTime(hearing, useTime()));
 
 export default HearingDateTime;

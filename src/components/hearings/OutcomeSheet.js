@@ -67,10 +67,16 @@ const OutcomeForm = ({ matter, hearing, onClose }) => {
   const handleSaved = ({ hasBailChanged }) => {
     const matterId = matter.id;
     if (isAdjourned && hasBailChanged) navigation.navigate(ROUTES.BAIL_FORM, { matterId });
-    if (outcomeType === 'missed')
-      navigation.navigate(ROUTES.ARTICLE, { articleId: 'missedCourt', matterId });
-    if (outcomeType === 'finished' && !matter.archived)
+    if (outcomeType === 'missed') {
+      navigation.navigate(ROUTES.ARTICLE, {
+        articleId: 'missedCourt',
+        matterId,
+        isAfterCourt: true,
+      });
+    }
+    if (outcomeType === 'finished' && !matter.archived) {
       archiveMatter(matter, { isSuggestion: true });
+    }
   };
 
   return (

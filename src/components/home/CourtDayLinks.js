@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes';
 import { useDeviceTimeZone } from '../../contexts/TimeContext';
 import { formatHearingTime } from '../../domain/hearingText';
-import { joinDetails } from '../../utils/textFormat';
 import CollapsedBanners from '../CollapsedBanners';
 
 const CourtDayLinks = ({ entries }) => {
@@ -13,7 +12,7 @@ const CourtDayLinks = ({ entries }) => {
     key: matter.id,
     icon: 'bank-outline',
     title: `Court today, ${formatHearingTime(courtDayHearing, deviceTimeZone)}`,
-    subtitle: joinDetails(matter.title, courtDayHearing.courthouse),
+    subtitle: `${matter.title}\n${courtDayHearing.courthouse}`,
     onPress: () => navigation.navigate(ROUTES.COURT_DAY, { matterId: matter.id }),
   }));
 

@@ -32,7 +32,7 @@ const CardAction = ({ label, matter, onPress }) => (
 /** `hearing` is the matter's next or last hearing, or null. */
 const MatterCard = ({ matter, hearing, onUnarchive }) => {
   const navigation = useNavigation();
-  const { hasLargeText } = useLayoutMode();
+  const { hasLargeText, isCompact } = useLayoutMode();
   const params = { matterId: matter.id };
 
   return (
@@ -41,10 +41,10 @@ const MatterCard = ({ matter, hearing, onUnarchive }) => {
         onPress={() => navigation.navigate(ROUTES.MATTER_DETAIL, params)}
         style={styles.content}
       >
-        {hearing && !hasLargeText && <DateTile isoDate={hearing.localDateTime} aria-hidden />}
+        {hearing && !isCompact && <DateTile isoDate={hearing.localDateTime} aria-hidden />}
         {!hearing && <IconTile icon="calendar-question-outline" />}
         <View style={styles.text}>
-          <SplitRow>
+          <SplitRow style={!hasLargeText && styles.titleRow}>
             <AppText variant="cardTitle">{matter.title}</AppText>
             {hearing && <Countdown hearing={hearing} pillTone="neutral" />}
           </SplitRow>
@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
   text: { flex: 1 },
+  titleRow: { flexWrap: 'nowrap', alignItems: 'flex-start' },
   action: { paddingHorizontal: SPACING.lg },
 });
 

@@ -64,8 +64,9 @@ const MatterForm = ({ matter, nextHearing, onSave, onSaved }) => {
 
   // In a protection order matter the other party may see the phone.
   const handleTypeChange = (matterType) => {
-    if (matterType === 'protectionOrder')
+    if (matterType === 'protectionOrder') {
       form.setValue('matter.redactNotifications', true, { shouldDirty: true });
+    }
   };
 
   const handleSave = (values) =>

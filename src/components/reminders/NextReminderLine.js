@@ -10,14 +10,17 @@ const NextReminderLine = ({ hearing, isArchived, isCount = false }) => {
   const triggers = useFutureTriggers(hearing);
   const { today, deviceTimeZone } = useTime();
 
-  if (isArchived || triggers === null)
+  if (isArchived || triggers === null) {
     return <HeroLine icon="bell-off-outline">No reminders will be sent</HeroLine>;
-  if (triggers.length === 0)
+  }
+  if (triggers.length === 0) {
     return <HeroLine icon="bell-outline">No more reminders to come</HeroLine>;
-  if (isCount)
+  }
+  if (isCount) {
     return (
       <HeroLine icon="bell-outline">{`${formatCount(triggers.length, 'reminder')} to come`}</HeroLine>
     );
+  }
 
   const zoneSuffix = hasDifferentOffset(hearing, deviceTimeZone) ? ' your time' : '';
   const localDateTime = toLocalDateTime(triggers[0].fireAt, getDeviceZone(deviceTimeZone));

@@ -9,16 +9,19 @@ export const HELP_ARTICLES = {
       {
         icon: 'run-fast',
         heading: 'If you are running late',
+        isBeforeCourt: true,
         body: 'Keep going. Call the court and your lawyer on the way. A call does not excuse you. The case can go ahead without you, or the court can order your arrest.',
       },
       {
         icon: 'thermometer',
         heading: 'If you are sick',
+        isBeforeCourt: true,
         body: 'Call the court and your lawyer straight away, and do what the staff tell you. Get a medical certificate and send it in. A basic note for work may not be enough. Only the court can decide if you are excused.',
       },
       {
         icon: 'calendar-edit',
         heading: "If you can't make the date",
+        isBeforeCourt: true,
         body: 'Tell your lawyer or the court as early as you can. The date stands until the court changes it.',
       },
       {
