@@ -5,14 +5,14 @@ import { useAdapters } from '../contexts/DependenciesContext';
 import { useDialogs } from '../contexts/DialogContext';
 import { findNextHearing } from '../domain/hearings';
 import { formatHearingDate } from '../domain/hearingText';
-import { getDatePart } from '../domain/timeZones';
+import { getDatePart, getTimePart } from '../domain/timeZones';
 import { useConfirmPastHearing } from '../hooks/useHearings';
 import { useMatterMutations } from '../hooks/useMatters';
 import { formatTime } from '../utils/dateFormat';
 
 const EditMatterForm = ({ matter }) => {
   const { clock } = useAdapters();
-  const { requestChoice } = useDialogs();
+  const { requestChoice, requestConfirmation } = useDialogs();
   const { updateMatter } = useMatterMutations();
   const confirmPastHearing = useConfirmPastHearing();
   // Fixed when the form opens, so that passing time cannot redirect the edit to another hearing.
@@ -35,10 +35,21 @@ const EditMatterForm = ({ matter }) => {
     });
   };
 
+  // The form opened with the time of nextHearing, which a new hearing must not inherit unchecked.
+  const confirmNewHearingTime = async ({ localDateTime }) =>
+    getTimePart(localDateTime) !== getTimePart(nextHearing.localDateTime) ||
+    requestConfirmation({
+      title: `Is it also at ${formatTime(localDateTime)}?`,
+      message: 'Each hearing has its own time. Check your court papers.',
+      confirmLabel: 'Yes, same time',
+      cancelLabel: 'Change the time',
+    });
+
   const handleSave = async ({ matter: changes, hearing }) => {
     if (!hearing) return updateMatter({ matterId: matter.id, changes });
 
     const saveMode = await chooseSaveMode(hearing);
+    if (saveMode === 'add' && !(await confirmNewHearingTime(hearing))) return false;
     const replacedHearing = saveMode === 'replace' ? nextHearing : null;
     if (!saveMode || !(await confirmPastHearing(hearing, replacedHearing))) return false;
     return updateMatter({

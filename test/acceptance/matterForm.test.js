@@ -223,14 +223,18 @@ describe('Edit matter', () => {
   });
 
   test.each([
-    ['Replace Tue 13 April', ['2027-04-20T10:00']],
-    ['Add another hearing', ['2027-04-13T10:00', '2027-04-20T10:00']],
-    ['Cancel', ['2027-04-13T10:00']],
-  ])('applies the choice "%s" to a changed date', async (choice, expectedTimes) => {
+    [['Replace Tue 13 April'], ['2027-04-20T10:00']],
+    [['Add another hearing', 'Change the time'], ['2027-04-13T10:00']],
+    [
+      ['Add another hearing', 'Yes, same time'],
+      ['2027-04-13T10:00', '2027-04-20T10:00'],
+    ],
+    [['Cancel'], ['2027-04-13T10:00']],
+  ])('applies the choices %j to a changed date', async (choices, expectedTimes) => {
     const phone = await openEditForm();
 
     await pickValue('Date', '2027-04-20');
-    await pressControls('Save', choice);
+    await pressControls('Save', ...choices);
 
     expect(listHearingTimes(phone)).toEqual(expectedTimes);
   });
