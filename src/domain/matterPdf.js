@@ -52,7 +52,7 @@ const renderQuestion = (question) => [
   !question.answer && buildHtml`<div class="blank"></div>`,
 ];
 
-/** Lists the sections that have content, in print order. One with `isPrivate` starts unticked. */
+/** Lists the sections that have content, in print order. One with `isPrivate` starts unchecked. */
 export const listAvailableSections = ({ hearing, caseFile, prepItems, scriptBody }) => {
   const { charges, bail, lawyer, prosecutor, notes, nextSteps } = caseFile;
   const listItems = (kind) => prepItems.filter((item) => item.kind === kind);

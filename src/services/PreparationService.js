@@ -5,7 +5,7 @@ class PreparationService {
     this.reminderService = reminderService;
   }
 
-  /** The first answer to a question also ticks it. */
+  /** The first answer to a question also sets `done`. */
   async updatePrepItem(item, changes) {
     const isFirstAnswer = !item.answer && Boolean(changes.answer);
     await this.preparationRepository.updatePrepItem(

@@ -51,7 +51,7 @@ const DARK_COLORS = {
   warningContainer: '#3B3013',
   success: '#9AD3A9',
   successContainer: '#1C3627',
-  // expo-checkbox always draws a white tick, so its fill is darker than `success`.
+  // expo-checkbox always draws a white check mark, so its fill is darker than `success`.
   checkbox: '#3F8A5B',
   backdrop: 'rgba(0, 0, 0, 0.68)',
 };

@@ -121,7 +121,7 @@ test('a date that is already saved is not added twice', async () => {
   ]);
 });
 
-test('only the bring list is unticked', async () => {
+test('only the bring list is unchecked', async () => {
   const phone = await renderAfterCourt({
     prepItems: ['bring', 'todo'].map((kind) => buildPrepItem({ kind, done: true })),
   });

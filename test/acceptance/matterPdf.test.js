@@ -30,7 +30,7 @@ beforeEach(async () => {
   await openMatter('Print court pack');
 });
 
-test('prints the sections that start ticked', async () => {
+test('prints the sections that start checked', async () => {
   await pressControls('Print');
 
   for (const text of [
@@ -52,13 +52,13 @@ test("omits the lawyer's answers and private notes by default", async () => {
   expect(getRenderedHtml()).not.toContain('Private');
 });
 
-test('includes a private section once it is ticked', async () => {
+test('includes a private section once it is checked', async () => {
   await pressControls("Lawyer's answers", 'Print');
 
   expect(getRenderedHtml()).toContain('Private answer');
 });
 
-test('omits a section that is unticked', async () => {
+test('omits a section that is unchecked', async () => {
   await pressControls('Bail', 'Print');
 
   expect(getRenderedHtml()).not.toContain('Live at home');

@@ -162,7 +162,7 @@ test('an item can be deleted', async () => {
   expect(listTexts(/^Item/)).toEqual(['Item 1']);
 });
 
-test('the first answer ticks a question', async () => {
+test('the first answer marks a question done', async () => {
   await openPreparation(
     { prepItems: [buildPrepItem({ kind: 'question', text: 'Where?' })] },
     'Questions',

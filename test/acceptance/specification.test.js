@@ -117,7 +117,7 @@ test('check 7: the file persists after a restart and its phone number opens the 
   expect(phone.linking.openUrl).toHaveBeenCalledWith('tel:0255500142');
 });
 
-test('check 8: ticking one of three items survives a restart', async () => {
+test('check 8: checking one of three items survives a restart', async () => {
   const prepItems = ['Notice', 'Receipt', 'Payslips'].map((text) => buildPrepItem({ text }));
   const phone = await renderApp({ tables: buildMatterTables({ prepItems }) });
 

@@ -96,7 +96,7 @@ test.each([
   [{ status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
   [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
   [{ status: 'denied', granted: true, canAskAgain: true }, 'denied'],
-])('maps the permission %j to the library', async (response, expected) => {
+])('maps the permission %j to %s', async (response, expected) => {
   Notifications.getPermissionsAsync.mockResolvedValue(response);
 
   expect(await scheduler.getPermissionStatus()).toBe(expected);
@@ -140,7 +140,7 @@ test('clears a tap as it is consumed', () => {
 test.each([
   ['cancelReminders', Notifications.cancelScheduledNotificationAsync],
   ['dismissReminders', Notifications.dismissNotificationAsync],
-])('%s passes each id to %s', async (methodName, nativeMethod) => {
+])('%s passes each id to the library', async (methodName, nativeMethod) => {
   await scheduler[methodName](['a', 'b']);
 
   expect(nativeMethod.mock.calls).toEqual([['a'], ['b']]);

@@ -10,7 +10,7 @@ import HearingTimeFields from './HearingTimeFields';
 
 const AdjournmentFields = ({ form, matter, laterHearing, isNextDateSaved }) => {
   const summary = useMatterSummary(matter.id).data;
-  const hasTickedItems = summary?.doneBringCount > 0;
+  const hasDoneBringItems = summary?.doneBringCount > 0;
   const isBailRelevant = summary?.bailStatus
     ? summary.bailStatus !== 'notApplicable'
     : isChargeBased(matter.matterType);
@@ -35,9 +35,9 @@ const AdjournmentFields = ({ form, matter, laterHearing, isNextDateSaved }) => {
           <CourthouseField form={form} isCarriedOver />
         </>
       )}
-      {(hasTickedItems || isBailRelevant) && (
+      {(hasDoneBringItems || isBailRelevant) && (
         <RowGroup>
-          {hasTickedItems && (
+          {hasDoneBringItems && (
             <FormField
               form={form}
               name="shouldResetBringList"
