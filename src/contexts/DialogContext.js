@@ -24,7 +24,10 @@ export const DialogProvider = ({ children }) => {
       return (await requestChoice({ ...options, choices: [choice] })) === true;
     };
 
-    return { requestChoice, requestConfirmation };
+    const showMessage = (title, message) =>
+      requestChoice({ title, message, choices: [], cancelLabel: 'OK' });
+
+    return { requestChoice, requestConfirmation, showMessage };
   }, []);
 
   const handleChoose = (value) => {

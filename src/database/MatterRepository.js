@@ -6,9 +6,7 @@ class MatterRepository {
   }
 
   listMatters() {
-    return this.database.selectAll(
-      'SELECT id, title, matterType, archived, createdAt FROM matters',
-    );
+    return this.database.selectAll('SELECT id, title, matterType, archived FROM matters');
   }
 
   getMatter(matterId) {

@@ -1,6 +1,7 @@
 import { MAX_PENDING_REMINDERS } from '../constants/limits';
 import { DAY_MS } from '../constants/time';
 import { MAX_OFFSET_MS } from '../domain/reminders';
+import { groupByProperty } from '../utils/collections';
 import { ACTIVE_MATTER_JOIN, MATTER_COLUMNS, SELECT_BAIL_SCHEDULES } from './activeMatterSql';
 
 class ReminderRepository {
@@ -56,11 +57,12 @@ class ReminderRepository {
        WHERE notificationIds <> '[]' OR id IN (SELECT value FROM json_each(?))`,
       [JSON.stringify(reminders.map((reminder) => reminder.hearingId))],
     );
-    const listIds = (hearing) =>
-      reminders.filter(({ hearingId }) => hearingId === hearing.id).map(({ id }) => id);
-    const changedEntries = hearings
-      .filter((hearing) => listIds(hearing).join() !== hearing.notificationIds.join())
-      .map((hearing) => [hearing.id, listIds(hearing)]);
+    const remindersByHearingId = groupByProperty(reminders, 'hearingId');
+    const changedEntries = [];
+    for (const hearing of hearings) {
+      const ids = (remindersByHearingId.get(hearing.id) ?? []).map(({ id }) => id);
+      if (ids.join() !== hearing.notificationIds.join()) changedEntries.push([hearing.id, ids]);
+    }
     if (changedEntries.length === 0) return;
 
     await this.database.runStatement(

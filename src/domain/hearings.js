@@ -29,7 +29,10 @@ export const isCourtDay = (hearing, now) => {
 };
 
 /** A hearing with a recorded outcome is over, even within its first hour. */
-export const isUpcoming = (hearing, now) => !isPast(hearing, now) && !hearing.outcomeType;
+const isUpcoming = (hearing, now) => !isPast(hearing, now) && !hearing.outcomeType;
+
+export const listUpcomingHearings = (hearings, now) =>
+  hearings.filter((hearing) => isUpcoming(hearing, now));
 
 export const findNextHearing = (hearings, now) =>
   hearings.find((hearing) => isUpcoming(hearing, now)) ?? null;

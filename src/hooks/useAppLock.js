@@ -40,19 +40,16 @@ export const useUnlockPrompt = (isActive) => {
 
 export const useSetLockEnabled = () => {
   const { appLockService } = useServices();
-  const { requestChoice } = useDialogs();
+  const { showMessage } = useDialogs();
   const showSnackbar = useSnackbar();
 
   return useAction(async (isEnabled) => {
     const result = await appLockService.setLockEnabled(isEnabled);
     if (result === 'failed') showSnackbar("That didn't work, so app lock hasn't changed.");
     if (result !== 'notEnrolled') return;
-    await requestChoice({
-      title: 'Set a passcode first',
-      message:
-        "App lock uses your phone's passcode, face or fingerprint. Set one in your phone's settings, then come back.",
-      choices: [],
-      cancelLabel: 'OK',
-    });
+    await showMessage(
+      'Set a passcode first',
+      "App lock uses your phone's passcode, face or fingerprint. Set one in your phone's settings, then come back.",
+    );
   });
 };

@@ -14,7 +14,7 @@ import ScreenTitle from '../components/ScreenTitle';
 import TimelineItem from '../components/TimelineItem';
 import { ROUTES } from '../constants/routes';
 import { useTransitionTime } from '../contexts/TimeContext';
-import { hasStarted, isUpcoming } from '../domain/hearings';
+import { hasStarted, listUpcomingHearings } from '../domain/hearings';
 
 const MARKER_OFFSET = 18;
 
@@ -22,7 +22,7 @@ const HearingTimeline = ({ matter, navigation }) => {
   const [menuHearing, setMenuHearing] = useState(null);
   const [outcomeHearing, setOutcomeHearing] = useState(null);
   const now = useTransitionTime(matter.hearings);
-  const upcomingHearings = matter.hearings.filter((hearing) => isUpcoming(hearing, now));
+  const upcomingHearings = listUpcomingHearings(matter.hearings, now);
 
   const renderItem = ({ item: hearing, index }) => {
     const isNext = hearing === upcomingHearings[0];

@@ -16,7 +16,7 @@ import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
 import { ROUTES } from '../constants/routes';
 import { useTransitionTime } from '../contexts/TimeContext';
-import { isUpcoming } from '../domain/hearings';
+import { listUpcomingHearings } from '../domain/hearings';
 import { findPrompt } from '../domain/overview';
 import useArchiveActions from '../hooks/useArchiveActions';
 import { useMatter } from '../hooks/useMatters';
@@ -24,7 +24,7 @@ import { useMatter } from '../hooks/useMatters';
 const MatterDetail = ({ matter, navigation }) => {
   const { unarchiveMatter } = useArchiveActions();
   const now = useTransitionTime(matter.hearings);
-  const upcomingHearings = matter.hearings.filter((hearing) => isUpcoming(hearing, now));
+  const upcomingHearings = listUpcomingHearings(matter.hearings, now);
   const [nextHearing] = upcomingHearings;
   const prompt = findPrompt(matter.hearings, now);
   const params = { matterId: matter.id };

@@ -7,6 +7,9 @@ export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const formatProgress = ({ doneCount, totalCount }) => `done ${doneCount} of ${totalCount}`;
 
+export const formatOverallProgress = (progress) =>
+  progress.totalCount > 0 ? formatProgress(progress) : 'Not started';
+
 const BYTES_PER_KILOBYTE = 1024;
 
 export const formatFileSize = (sizeBytes) => {

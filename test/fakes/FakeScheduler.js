@@ -3,7 +3,6 @@ const IOS_PENDING_LIMIT = 64;
 /** An in-memory scheduler that reproduces how expo-notifications behaves on `platform`. */
 class FakeScheduler {
   permission = 'granted';
-  permissionAfterPrompt = 'granted';
 
   // Android's pending list is a file, separate from the alarms that deliver it.
   listed = [];
@@ -22,7 +21,7 @@ class FakeScheduler {
   }
 
   async requestPermission() {
-    if (this.permission === 'undetermined') this.permission = this.permissionAfterPrompt;
+    if (this.permission === 'undetermined') this.permission = 'granted';
   }
 
   async scheduleReminder(reminder) {

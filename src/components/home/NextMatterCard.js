@@ -6,7 +6,7 @@ import { MATTER_TYPE_SHORT_LABELS } from '../../constants/labels';
 import { ROUTES } from '../../constants/routes';
 import { useMatterSummary } from '../../hooks/useMatters';
 import { SPACING } from '../../styles/tokens';
-import { formatProgress } from '../../utils/textFormat';
+import { formatOverallProgress } from '../../utils/textFormat';
 import AppText from '../AppText';
 import Countdown from '../hearings/Countdown';
 import HearingHeroLines from '../hearings/HearingHeroLines';
@@ -33,7 +33,7 @@ const PreparationProgress = ({ matterId }) => {
       />
       {summary && (
         <AppText variant="detail" color="onHeroVariant">
-          {summary.totalCount > 0 ? formatProgress(summary) : 'Not started'}
+          {formatOverallProgress(summary)}
         </AppText>
       )}
     </SplitRow>

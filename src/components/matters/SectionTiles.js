@@ -5,7 +5,7 @@ import { ROUTES } from '../../constants/routes';
 import useLayoutMode from '../../hooks/useLayoutMode';
 import { useMatterSummary } from '../../hooks/useMatters';
 import { SPACING } from '../../styles/tokens';
-import { formatCount, formatProgress, joinDetails } from '../../utils/textFormat';
+import { formatCount, formatOverallProgress, joinDetails } from '../../utils/textFormat';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconTile from '../IconTile';
@@ -47,7 +47,7 @@ const SectionTiles = ({ matter, upcomingCount }) => {
       route: ROUTES.PREPARATION,
       icon: 'checkbox-marked-outline',
       title: 'Preparation',
-      detail: summary.totalCount > 0 ? formatProgress(summary) : 'Not started',
+      detail: formatOverallProgress(summary),
     },
     {
       route: ROUTES.DOCUMENTS,
